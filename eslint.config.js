@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 const UI_LAYERS = ['hooks', 'screens', 'navigation'];
@@ -31,7 +31,7 @@ const ALLOWED_IMPORTS = {
 const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) => ({
   target: `./src/${layer}`,
   from: './src',
-  except: [layer, ...allowedLayers].map((name) => `./${name}`),
+  except: [...new Set([layer, ...allowedLayers])].map((name) => `./${name}`),
 }));
 
 const HERMES_MESSAGE = 'Hermes does not implement this API on every platform.';
@@ -58,6 +58,7 @@ module.exports = defineConfig([
         'error',
         { zones: [...layerZones, { target: './src', from: ['./dev', './tests', './benchmarks'] }] },
       ],
+      'import/named': 'error',
       'import/order': [
         'error',
         {

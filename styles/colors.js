@@ -1,5 +1,7 @@
 const constantColors = {
   actionGradient: ['#087F96', '#0A62A8'],
+  // Slightly darker than the action gradient, so white text keeps 4.5:1 over the waves.
+  heroGradient: ['#056A80', '#0A58A0'],
   onAction: '#FFFFFF',
   actionIcon: '#0A62A8',
   wave: 'rgba(255, 255, 255, 0.07)',
@@ -13,6 +15,7 @@ export const lightColors = {
   background: '#F7FBFC',
   card: '#FFFFFF',
   border: '#DDE8EC',
+  inputBorder: '#B5C8CF',
   outline: '#78929C',
   panel: '#C6EBF4',
   track: 'rgba(18, 48, 59, 0.07)',
@@ -38,6 +41,7 @@ export const darkColors = {
   background: '#0B171D',
   card: '#16262E',
   border: '#273B45',
+  inputBorder: '#456070',
   outline: '#6F8993',
   panel: '#123C4B',
   track: 'rgba(234, 244, 247, 0.08)',

@@ -1,4 +1,14 @@
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, section: 32, page: 48 };
+export const spacing = {
+  xxs: 2,
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 20,
+  xxl: 24,
+  section: 32,
+  page: 48,
+};
 
 export const radii = { small: 8, control: 12, card: 18, hero: 22, pill: 999 };
 
@@ -8,6 +18,8 @@ export const sizes = {
   floatingButton: 56,
   iconCircle: 40,
   marker: 28,
+  illustration: 80,
+  largeIcon: 24,
   icon: 22,
   smallIcon: 18,
   badgeIcon: 14,

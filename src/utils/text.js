@@ -18,3 +18,9 @@ export function joinDetails(...parts) {
 export function lowerFirstLetter(text) {
   return /^[A-Z][^A-Z]*$/.test(text) ? text.toLowerCase() : text;
 }
+
+/** Shortens `text` to `maxLength` code points, the last of which is then an ellipsis. */
+export function truncateText(text, maxLength) {
+  const characters = [...text];
+  return characters.length <= maxLength ? text : `${characters.slice(0, maxLength - 1).join('')}…`;
+}

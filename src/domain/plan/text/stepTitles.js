@@ -1,0 +1,16 @@
+export const STEP_TITLES = {
+  raise_alkalinity: 'Raise alkalinity',
+  lower_alkalinity: 'Let alkalinity fall',
+  raise_ph: 'Raise pH',
+  lower_ph: 'Lower pH',
+  raise_chlorine: 'Raise chlorine',
+  top_up_chlorine: 'Top up chlorine',
+  shock: 'Shock the pool',
+  lower_chlorine: 'Let chlorine fall',
+  raise_calcium: 'Raise hardness',
+  lower_calcium: 'Manage high hardness',
+  raise_stabilizer: 'Raise stabilizer',
+  lower_stabilizer: 'Lower stabilizer',
+  raise_salt: 'Add salt',
+  lower_salt: 'Lower salt',
+};
