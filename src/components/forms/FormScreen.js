@@ -1,0 +1,72 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { AppDialog, Button, Notice, Row, Screen } from '../common';
+
+/**
+ * A form with a pinned Save that asks before unsaved input is discarded.
+ * `form` comes from useValidatedForm. `deletion` is `{ title, question, text, onConfirm }`.
+ */
+export function FormScreen({ form, saveTitle, footerSummary, deletion, children, ...screenProps }) {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState(null);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const { isDirty, errors } = form.methods.formState;
+  const hasErrors = Object.keys(errors).length > 0;
+
+  usePreventRemove(isDirty, ({ data: { action } }) => {
+    Keyboard.dismiss();
+    if (form.isFinished()) navigation.dispatch(action);
+    else setBlockedAction(action);
+  });
+
+  const footer = (
+    <>
+      {hasErrors && (
+        <Notice tone="high" text={errors.form?.message ?? 'Check the fields marked in red.'} />
+      )}
+      <Row>
+        {footerSummary}
+        <Button title={saveTitle} fill onPress={form.submitForm} />
+      </Row>
+    </>
+  );
+
+  return (
+    <FormProvider {...form.methods}>
+      <Screen footer={footer} {...screenProps}>
+        {children}
+        {deletion && (
+          <Button
+            variant="danger"
+            icon="trash-can-outline"
+            title={deletion.title}
+            onPress={() => setIsConfirmingDeletion(true)}
+          />
+        )}
+      </Screen>
+      {blockedAction && (
+        <AppDialog
+          title="Leave without saving?"
+          text="What you entered here will be lost."
+          dismissTitle="Keep editing"
+          confirmation={{
+            title: 'Discard',
+            onPress: () => form.finishOnce(() => navigation.dispatch(blockedAction)),
+          }}
+          onDismiss={() => setBlockedAction(null)}
+        />
+      )}
+      {isConfirmingDeletion && (
+        <AppDialog
+          title={deletion.question}
+          text={deletion.text}
+          confirmation={{ title: 'Delete', onPress: () => form.finishOnce(deletion.onConfirm) }}
+          onDismiss={() => setIsConfirmingDeletion(false)}
+        />
+      )}
+    </FormProvider>
+  );
+}

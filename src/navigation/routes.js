@@ -1,0 +1,17 @@
+export const ROUTES = {
+  welcome: 'Welcome',
+  poolForm: 'PoolForm',
+  dashboard: 'Dashboard',
+  test: 'Test',
+  stripLayout: 'StripLayout',
+  ranges: 'Ranges',
+  recommendations: 'Recommendations',
+  treatmentForm: 'TreatmentForm',
+  pump: 'Pump',
+  tasks: 'Tasks',
+  taskForm: 'TaskForm',
+  inventory: 'Inventory',
+  chemicalForm: 'ChemicalForm',
+  history: 'History',
+  settings: 'Settings',
+};

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+
+import { RetestReminder } from './RetestReminder';
+import { StepSheet } from './StepSheet';
+import { Hint, Screen } from '../../components/common';
+import { ClosedStepCard } from '../../components/plan/ClosedStepCard';
+import { OpenStepCard } from '../../components/plan/OpenStepCard';
+import { PlanSummaryCard } from '../../components/plan/PlanSummaryCard';
+import { WaterReportCard } from '../../components/plan/WaterReportCard';
+import { listOpenSteps } from '../../domain/plan/buildPlan';
+import { DOSE_GAP_MINUTES, isOpenDose } from '../../domain/plan/scheduleSteps';
+import { usePoolSelector } from '../../hooks/usePoolSelector';
+import { useStepActions } from '../../hooks/useStepActions';
+import { useTapCooldown } from '../../hooks/useTapCooldown';
+import { ROUTES } from '../../navigation/routes';
+import { selectPlan, selectSwimVerdict } from '../../store/selectors/poolSelectors';
+
+const SAFETY_RULES = `Keep the pump on. Add one product at a time, at least ${DOSE_GAP_MINUTES} minutes apart, and never mix them. The product’s label comes first.`;
+
+export function RecommendationsScreen({ navigation, route }) {
+  const plan = usePoolSelector(selectPlan);
+  const verdict = usePoolSelector(selectSwimVerdict);
+  const { isCoolingDown, startCooldown } = useTapCooldown();
+  // Until the owner taps a step, the first open one is expanded.
+  const [expansion, setExpansion] = useState(null);
+  const [sheet, setSheet] = useState(null);
+  const stepActions = useStepActions(() => {
+    setExpansion(null);
+    startCooldown();
+  });
+
+  const actions = { ...stepActions, openSheet: (name, { slot }) => setSheet({ name, slot }) };
+  const expandedSlot = (expansion ?? listOpenSteps(plan)[0])?.slot;
+  const sheetStep = plan.steps.find((step) => step.slot === sheet?.slot && isOpenDose(step));
+  const handleNewTest = () => navigation.replace(ROUTES.test, route.params);
+
+  return (
+    <Screen title="Recommendations" ignoresTouches={isCoolingDown}>
+      <PlanSummaryCard plan={plan} onNewTest={handleNewTest} />
+      {plan.steps.map((step, index) =>
+        step.state === 'open' ? (
+          <OpenStepCard
+            key={step.slot}
+            step={step}
+            number={index + 1}
+            plan={plan}
+            actions={actions}
+            isExpanded={step.slot === expandedSlot}
+            onToggle={() => setExpansion({ slot: step.slot === expandedSlot ? null : step.slot })}
+          />
+        ) : (
+          <ClosedStepCard key={step.slot} step={step} actions={actions} />
+        ),
+      )}
+      {plan.steps.some(isOpenDose) && <Hint icon="shield-check-outline" text={SAFETY_RULES} />}
+      {!plan.isExpired && (
+        <>
+          <RetestReminder plan={plan} onNewTest={handleNewTest} />
+          <WaterReportCard plan={plan} verdict={verdict} />
+        </>
+      )}
+      {sheetStep && (
+        <StepSheet
+          name={sheet.name}
+          step={sheetStep}
+          plan={plan}
+          actions={actions}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </Screen>
+  );
+}
