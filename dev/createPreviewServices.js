@@ -1,0 +1,16 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { browserFiles } from './fakes/browserFiles';
+import { createFakeServices } from './fakes/createFakeServices';
+import { createScenarioServices } from './scenarios';
+import { clock } from '../src/services/clock';
+import { createId } from '../src/services/createId';
+import { readRegion } from '../src/services/region';
+
+/** Without a scenario the app starts empty, on the real clock, and stores in the browser. */
+export async function createPreviewServices(scenarioName) {
+  const services = scenarioName
+    ? await createScenarioServices(scenarioName)
+    : createFakeServices({ storage: AsyncStorage, clock, createId, region: readRegion() });
+  return { ...services, files: browserFiles };
+}
