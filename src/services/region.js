@@ -20,7 +20,7 @@ export function readRegion() {
     // On iOS the region is set apart from the language, and it decides the separators.
     locale: languageCode && regionCode ? `${languageCode}-${regionCode}` : languageTag,
     // The UK's gallon is not the US gallon, and its pool products are metric.
-    unitSystem: measurementSystem === 'us' ? 'imperial' : 'metric',
+    unitSystem: (measurementSystem ?? regionCode?.toLowerCase()) === 'us' ? 'imperial' : 'metric',
     currencyCode,
     uses24HourClock: Boolean(uses24hourClock),
     isMonthFirst: MONTH_FIRST_REGION_CODES.includes(regionCode),

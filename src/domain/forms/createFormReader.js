@@ -36,16 +36,23 @@ export function createFormReader(values, formatter) {
 
   /**
    * Returns the field's number in stored units. While the text still shows `storedValue`, that
-   * value is returned unchanged, so display rounding never alters a record.
+   * value is returned unchanged, so display rounding never alters a record. With
+   * `isUngrouped`, a separator is a decimal separator in every region.
    */
-  function readNumber(name, schema, { measure = createMeasure(), isOptional, storedValue } = {}) {
+  function readNumber(
+    name,
+    schema,
+    { measure = createMeasure(), isOptional, isUngrouped, storedValue } = {},
+  ) {
     const text = values[name].trim();
     if (text === '') return isOptional ? undefined : addError(name, 'Enter a number.');
     if (text === formatter.formatInput(storedValue, measure)) {
       return checkLimits(name, storedValue, schema, measure);
     }
 
-    const number = parseDecimal(text, formatter.locale);
+    const number = isUngrouped
+      ? parseDecimal(text.replace(',', '.'), 'en-US')
+      : parseDecimal(text, formatter.locale);
     if (number === null && isLocaleDependentNumber(text)) {
       return addError(
         name,

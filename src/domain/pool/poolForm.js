@@ -109,7 +109,10 @@ function readSize(reader, values, formatter) {
 
 export function parsePoolValues(values, formatter) {
   const reader = createFormReader(values, formatter);
-  const coordinateOptions = { isOptional: `${values.lat}${values.lon}`.trim() === '' };
+  const coordinateOptions = {
+    isOptional: `${values.lat}${values.lon}`.trim() === '',
+    isUngrouped: true,
+  };
   const { sanitizer, install, surface, equipment, units, flowUnit } = values;
   const result = {
     name: reader.readText('name', POOL_FIELDS.name, 'Give your pool a name.'),

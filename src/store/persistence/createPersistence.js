@@ -17,9 +17,10 @@ export function createPersistence(storage) {
 
   async function readState() {
     const state = await chunkedStorage.readState();
+    if (state) return migrateData(state, state._persist?.version);
     // With a root from the first launch on, chunks without a root always mean damage.
-    if (!state) await chunkedStorage.writeState(VERSION_FIELDS);
-    return state;
+    await chunkedStorage.writeState(VERSION_FIELDS);
+    return null;
   }
 
   /** redux-persist hides write errors, so they are reported here. */
@@ -39,7 +40,6 @@ export function createPersistence(storage) {
     key: 'root',
     version: DATA_VERSION,
     storage: { getItem: readState, setItem: (key, state) => writeState(state) },
-    migrate: async (state) => state && migrateData(state, state._persist?.version),
     blacklist: ['session'],
     timeout: 0,
     serialize: false,

@@ -1,3 +1,4 @@
+import { requestNotificationPermission } from './notificationThunks';
 import { updateSettings } from './settingsThunks';
 import {
   BACKUP_PROBLEMS,
@@ -46,5 +47,7 @@ export function restoreBackup({ createdAt, data }) {
       throw error;
     }
     dispatch(backupRestored(restoredData));
+    // On a new phone, the restored reminders are the first ones.
+    if (data.tasks.some(({ enabled }) => enabled)) dispatch(requestNotificationPermission());
   };
 }

@@ -1,0 +1,3 @@
+export function createPickedFile(text) {
+  return { sizeBytes: Buffer.byteLength(text), readText: async () => text };
+}
