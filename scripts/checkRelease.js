@@ -1,11 +1,10 @@
 // Exports both phone bundles, then checks them and the native configuration.
 
 const assert = require('node:assert/strict');
-const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
 
-const { EXPO_CLI_PATH, EXPO_PROCESS_OPTIONS, PROJECT_DIRECTORY } = require('./lib/expoCli');
+const { PROJECT_DIRECTORY, runExpo } = require('./lib/expoCli');
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/bundles');
 const PLATFORMS = ['ios', 'android'];
@@ -17,13 +16,6 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'android.permission.POST_NOTIFICATIONS',
   'android.permission.VIBRATE',
 ];
-
-function runExpo(args) {
-  return execFileSync(process.execPath, [EXPO_CLI_PATH, ...args], {
-    ...EXPO_PROCESS_OPTIONS,
-    encoding: 'utf8',
-  });
-}
 
 function checkBundle(platform) {
   const metadata = JSON.parse(fs.readFileSync(path.join(OUTPUT_DIRECTORY, 'metadata.json')));

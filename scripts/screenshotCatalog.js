@@ -69,6 +69,7 @@ module.exports = [
   ['inventory', 'season', 'Inventory'],
   ['inventory-empty', 'new-pool', 'Inventory'],
   ['inventory-needed', 'small-pool', 'Inventory', /^Needed/],
+  ['inventory-long-names', 'long-names', 'Inventory'],
   ['inventory-restock', 'long-names', 'Inventory', /^Restock/],
   ['inventory-form', 'season', 'Inventory', 'Add chemical', 'Save chemical'],
 
@@ -101,6 +102,7 @@ module.exports = [
   ],
   ['pump-energy', 'new-pool', PUMP, /^See what it costs/, 'Save'],
   ['pump-peak-hours', 'salt-metric', PUMP, /^Peak-price hours/],
+  ['pump-typed-high', 'new-pool', PUMP, /^Season from/],
   ['pump-winter', 'winter', /^Closed for winter/],
 
   ['history', 'season', 'History'],
@@ -110,8 +112,10 @@ module.exports = [
   ['history-year', 'daily-tests', 'History', '365 days'],
   ['history-ai', 'balanced', 'History', 'Free chlorine', '90 days'],
   ['history-salt', 'salt-metric', 'History', 'Salt'],
-  ['history-usage', 'season', 'History', 'Chemical use by month'],
-  ['history-ranges', 'season', 'History', 'In range by reading'],
+  ['history-usage', 'season', 'History', 'Chemical use'],
+  ['history-ranges', 'season', 'History', 'All readings'],
+  ['history-edit-test', 'salt-metric', 'History', /^Strip test/, 'Type numbers'],
+  ['history-delete-dose', 'long-names', 'History', /^Added/, 'Delete entry'],
 
   ['settings', 'denied', 'Settings'],
   ['settings-no-ai', 'new-pool', 'Settings'],

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { NativeModules } from 'react-native';
 
 import {
@@ -13,6 +13,7 @@ jest.mock(
 
 // Native modules that the presets lack, or answer with the wrong shape.
 jest.mock('expo-notifications/build/NotificationCategoriesModule', () => mockNotifications);
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => mockNotifications);
 jest.mock('expo-notifications/build/NotificationChannelManager', () => mockNotifications);
 jest.mock('expo-notifications/build/NotificationPermissionsModule', () => mockNotifications);
 jest.mock('expo-notifications/build/NotificationPresenterModule', () => mockNotifications);

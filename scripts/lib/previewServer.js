@@ -1,9 +1,8 @@
-const { spawn } = require('node:child_process');
 const { once } = require('node:events');
 const net = require('node:net');
 const { setTimeout: sleep } = require('node:timers/promises');
 
-const { EXPO_CLI_PATH, EXPO_PROCESS_OPTIONS } = require('./expoCli');
+const { spawnExpo } = require('./expoCli');
 
 const START_TIMEOUT_MS = 120000;
 const POLL_INTERVAL_MS = 250;
@@ -36,10 +35,8 @@ async function waitUntilServing(url, serverProcess) {
 /** Serves the dev entry on the loopback interface. `isWatching` reloads on edits and shows logs. */
 async function startPreviewServer({ preferredPort = 0, isWatching = false } = {}) {
   const port = await findFreePort(preferredPort);
-  const args = [EXPO_CLI_PATH, 'start', 'dev', '--localhost', '--port', String(port)];
-  const serverProcess = spawn(process.execPath, args, {
-    ...EXPO_PROCESS_OPTIONS,
-    env: { ...EXPO_PROCESS_OPTIONS.env, ...(!isWatching && { CI: '1' }) },
+  const serverProcess = spawnExpo(['start', 'dev', '--localhost', '--port', String(port)], {
+    env: isWatching ? {} : { CI: '1' },
     stdio: ['ignore', isWatching ? 'inherit' : 'ignore', 'inherit'],
   });
   const url = `http://localhost:${port}`;

@@ -120,7 +120,7 @@ test('7. without a location, January gives 2.5 h in winter with the fallback not
   expect(screen.getByText('2.5 h')).toBeOnTheScreen();
   expect(screen.getByLabelText('Season: Winter')).toBeOnTheScreen();
   expect(screen.getByLabelText('Turnovers: 0.5×')).toBeOnTheScreen();
-  expect(screen.getByText(/season comes from the calendar/)).toBeOnTheScreen();
+  expect(screen.getByText('Season from the calendar')).toBeOnTheScreen();
 });
 
 test('8. swiping a weekly task moves it seven days on and schedules a new notification', async () => {

@@ -75,7 +75,14 @@ export function ReadingChart({ series, dayCount }) {
           accessibilityLabel={describeSeries(series, dayCount, formatter)}
           data={rows}
           xKey="date"
-          series={[{ yKey: 'value', color: colors.primary, strokeWidth: isDense ? 1 : 2 }]}
+          series={[
+            {
+              yKey: 'value',
+              color: colors.primary,
+              strokeWidth: isDense ? 1 : 2,
+              strokeOpacity: isDense ? 0.3 : 1,
+            },
+          ]}
           width={measuredWidth || windowWidth - HORIZONTAL_INSET}
           height={CHART_HEIGHT}
           theme={createChartTheme(colors)}

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { AppText } from './AppText';
@@ -8,6 +8,7 @@ import { radii, spacing } from '../../../styles';
 
 /** Open while mounted. `confirmation`, a `{ title, onPress }`, adds a destructive action. */
 export function AppDialog({ title, text, dismissTitle = 'Cancel', confirmation, onDismiss }) {
+  const { height } = useWindowDimensions();
   return (
     <Portal>
       <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
@@ -15,9 +16,9 @@ export function AppDialog({ title, text, dismissTitle = 'Cancel', confirmation, 
           <AppText role="heading" variant="title" isCompact>
             {title}
           </AppText>
-          <AppText color="secondary" isCompact>
-            {text}
-          </AppText>
+          <ScrollView style={{ maxHeight: height / 3 }}>
+            <AppText color="secondary">{text}</AppText>
+          </ScrollView>
           <Stack gap="sm" style={styles.actions}>
             {confirmation && <Button variant="danger" {...confirmation} />}
             <Button variant="tonal" title={dismissTitle} onPress={onDismiss} />

@@ -5,6 +5,15 @@ import { Keyboard } from 'react-native';
 
 import { AppDialog, Button, Notice, Row, Screen } from '../common';
 
+/** A field's own message can be out of view or under the keyboard, so a single one is repeated. */
+function summarizeErrors({ form: formError, ...fieldErrors }) {
+  if (formError) return formError.message;
+  const messages = Object.values(fieldErrors).map(({ message }) => message);
+  return messages.length === 1
+    ? `One thing to fix. ${messages[0]}`
+    : `${messages.length} things to fix, marked in red.`;
+}
+
 /**
  * A form with a pinned Save that asks before unsaved input is discarded.
  * `form` comes from useValidatedForm. `deletion` is `{ title, question, text, onConfirm }`.
@@ -24,9 +33,7 @@ export function FormScreen({ form, saveTitle, footerSummary, deletion, children,
 
   const footer = (
     <>
-      {hasErrors && (
-        <Notice tone="high" text={errors.form?.message ?? 'Check the fields marked in red.'} />
-      )}
+      {hasErrors && <Notice tone="high" text={summarizeErrors(errors)} />}
       <Row>
         {footerSummary}
         <Button title={saveTitle} fill onPress={form.submitForm} />

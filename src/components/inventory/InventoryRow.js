@@ -5,7 +5,6 @@ import { usePool } from '../../context/PoolContext';
 import { formatProductLabel } from '../../domain/chemistry/products';
 import { describeDaysLeft } from '../../domain/inventory/estimateDaysLeft';
 import { calculateStockLevel } from '../../domain/inventory/neededItems';
-import { joinDetails } from '../../utils/text';
 import {
   AppText,
   Card,
@@ -19,17 +18,17 @@ import {
 } from '../common';
 import { getProductIcon } from '../icons';
 
-function describeItem({ product, required, shortage, isLow }, daysLeft, formatter) {
-  if (required) {
-    const shortageText =
-      shortage && product.quantity > 0 && `${formatter.formatDose(shortage)} short`;
-    return joinDetails(`Your plan needs ${formatter.formatQuantity(required)}`, shortageText);
-  }
-  const thresholdText =
-    product.lowThreshold > 0 &&
-    `Low below ${formatter.formatQuantity({ quantity: product.lowThreshold, unit: product.unit })}`;
-  if (daysLeft > 0) return joinDetails(describeDaysLeft(daysLeft), isLow && thresholdText);
-  return thresholdText || 'No low-stock level set';
+function describeItem({ product, required, shortage }, daysLeft, formatter) {
+  const { quantity, lowThreshold, unit } = product;
+  const lines = [
+    required && `Your plan needs ${formatter.formatQuantity(required)}`,
+    shortage && quantity > 0 && `${formatter.formatDose(shortage)} short`,
+    !shortage && daysLeft > 0 && describeDaysLeft(daysLeft),
+  ].filter(Boolean);
+  if (lines.length > 0) return lines.join('\n');
+  return lowThreshold > 0
+    ? `Low below ${formatter.formatQuantity({ quantity: lowThreshold, unit })}`
+    : 'No low-stock level set';
 }
 
 export function InventoryRow({ item, daysLeft, onEdit, onRestock }) {

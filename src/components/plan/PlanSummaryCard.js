@@ -6,7 +6,7 @@ import {
   isChlorineMisread,
   isOutOfRange,
 } from '../../domain/chemistry/readingStatus';
-import { listOpenSteps } from '../../domain/plan/buildPlan';
+import { isPlanInconclusive, listOpenSteps } from '../../domain/plan/buildPlan';
 import { MISREAD_MESSAGE } from '../../domain/plan/text/describePlan';
 import { formatCount } from '../../utils/text';
 import {
@@ -65,7 +65,7 @@ export function PlanSummaryCard({ plan, onNewTest }) {
       </EmptyState>
     );
   }
-  if (steps.length === 0 && readings.some(({ status }) => status === null)) {
+  if (isPlanInconclusive(plan)) {
     const text = isChlorineMisread(test)
       ? MISREAD_MESSAGE
       : 'Total chlorine says little without free chlorine. Test both from one strip.';

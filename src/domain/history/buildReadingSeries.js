@@ -3,7 +3,9 @@ import { formatReading, PARAMETERS } from '../chemistry/parameters';
 import { getRanges } from '../chemistry/ranges';
 import { getReadingStatus, isOutOfRange } from '../chemistry/readingStatus';
 
-const DOMAIN_PADDING = 0.12;
+// Room above and below, as fractions of the band's height and of the whole span.
+const BAND_PADDING = 0.4;
+const DOMAIN_PADDING = 0.06;
 
 /**
  * Returns a chart's points (oldest first), its target `band` and a `domain` that holds both.
@@ -22,8 +24,9 @@ export function buildReadingSeries(tests, pool, param) {
 
   const band = ranges[param];
   const { min, max } = band ?? ranges.fc;
-  const lowest = points.reduce((limit, { value }) => Math.min(limit, value), min);
-  const highest = points.reduce((limit, { value }) => Math.max(limit, value), max);
+  const values = points.map(({ value }) => value);
+  const lowest = Math.min(min - (max - min) * BAND_PADDING, ...values);
+  const highest = Math.max(max + (max - min) * BAND_PADDING, ...values);
   const padding = (highest - lowest) * DOMAIN_PADDING;
   return { param, points, band, domain: [Math.max(0, lowest - padding), highest + padding] };
 }

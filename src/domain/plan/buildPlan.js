@@ -10,7 +10,7 @@ import { mapKeysToObject, takeWhile } from '../../utils/collections';
 import { getWindowStart } from '../../utils/dates';
 import { buildRecommendations, getStepSlot, STEP_SLOTS } from '../chemistry/buildRecommendations';
 import { extractReadings, findLatestTestsByParam } from '../chemistry/latestReadings';
-import { listOutOfRangeParams } from '../chemistry/readingStatus';
+import { isChlorineMisread, listOutOfRangeParams } from '../chemistry/readingStatus';
 import { calculateSaturationIndex } from '../chemistry/saturationIndex';
 
 /** No test or treatment older than this affects a plan. */
@@ -132,6 +132,11 @@ export function buildPlan({ pool, tests, treatments, recommendations, chemicals,
       waterTempC: latestTest.waterTempC,
     }),
   };
+}
+
+/** Tells whether the plan has no steps although its total chlorine could not be judged. */
+export function isPlanInconclusive({ test, steps }) {
+  return steps.length === 0 && test.tc != null && (test.fc == null || isChlorineMisread(test));
 }
 
 export function listOpenSteps(plan) {

@@ -17,6 +17,7 @@ const MEASURED_FIELD_NAMES = ['volume', 'length', 'width', 'depth', 'flow'];
 const UNLIMITED = { maximum: Infinity };
 // Residential pumps are commonly sized for one turnover in this time.
 const TYPICAL_TURNOVER_HOURS = 6;
+const TYPICAL_FLOW_LPM = { min: 30, max: 300, step: 10 };
 const TYPICAL_VOLUMES_L = { inground: 60000, aboveground: 20000 };
 
 export function getFieldMeasure(name, { units, flowUnit }) {
@@ -132,8 +133,6 @@ export function parsePoolValues(values, formatter) {
 
 /** Returns a flow in L/min for owners who cannot find their pump's. */
 export function estimateTypicalFlow({ install, volumeL = TYPICAL_VOLUMES_L[install] }) {
-  const stepLpm = 10;
-  const { minimum, maximum } = POOL_FIELDS.pumpFlowLpm;
-  const flowLpm = roundToStep(volumeL / (TYPICAL_TURNOVER_HOURS * 60), stepLpm);
-  return clampNumber(flowLpm, minimum + stepLpm, maximum - stepLpm);
+  const { min, max, step } = TYPICAL_FLOW_LPM;
+  return clampNumber(roundToStep(volumeL / (TYPICAL_TURNOVER_HOURS * 60), step), min, max);
 }

@@ -60,15 +60,24 @@ export function explainPumpHours({ season, usage, turnovers, recommendedHours },
 }
 
 export function describeSeasonSource({ source, sourceAt }, { pool, formatter, now }) {
-  if (source === 'forecast')
-    return `Season from the forecast, updated ${formatter.formatMoment(sourceAt, now)}.`;
+  if (source === 'forecast') {
+    return {
+      title: 'Season from the forecast',
+      caption: `Updated ${formatter.formatMoment(sourceAt, now)}`,
+    };
+  }
   if (source === 'typed') {
     const expiresAt = shiftTimestamp(sourceAt, TYPED_HIGH_LIFETIME_DAYS * MS_PER_DAY);
-    return `Season from the high you typed, which counts until ${formatter.formatDate(expiresAt, now)}.`;
+    return {
+      title: 'Season from your high',
+      caption: `Counts until ${formatter.formatDate(expiresAt, now)}`,
+    };
   }
-  const hemisphere = pool.lat < 0 ? 'southern' : 'northern';
-  const preposition = pool.lat === undefined ? 'assuming' : 'for';
-  return `No forecast, so the season comes from the calendar, ${preposition} the ${hemisphere} hemisphere.`;
+  const hemisphere = pool.lat < 0 ? 'Southern hemisphere' : 'Northern hemisphere';
+  return {
+    title: 'Season from the calendar',
+    caption: `${hemisphere}${pool.lat === undefined ? ' assumed' : ''}. Type this week’s high for a closer fit.`,
+  };
 }
 
 /** Returns null without the owner's former daily hours. */

@@ -1,4 +1,3 @@
-import { convertQuantity } from './quantities';
 import { roundToStep } from '../../utils/numbers';
 
 const FLUID_OUNCES_PER_CUP = 8;
@@ -9,11 +8,9 @@ function formatQuarters(value) {
   return `${Math.floor(value) || ''}${QUARTER_GLYPHS[(value % 1) * 4]}`;
 }
 
-/** Returns "about 2¾ cups" for a US liquid quantity, and null for any other. */
-export function formatKitchenMeasure({ quantity, unit }) {
-  if (unit !== 'fl oz' && unit !== 'gal') return null;
-
-  const fluidOunces = convertQuantity(quantity, unit, 'fl oz');
+/** Returns "about 2¾ cups" for fluid ounces, and null for any other unit. */
+export function formatKitchenMeasure({ quantity: fluidOunces, unit }) {
+  if (unit !== 'fl oz') return null;
   // Under one cup, rounding to quarter cups would change the dose by up to a third.
   if (fluidOunces < FLUID_OUNCES_PER_CUP) {
     const tablespoons = roundToStep(fluidOunces * TABLESPOONS_PER_FLUID_OUNCE, 0.25);

@@ -1,7 +1,7 @@
 import { memo, useEffect, useMemo, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { ChipGroup, ListCard, ListRow, MetricTiles } from '../../components/common';
+import { Button, ChipGroup, MetricTiles, Row } from '../../components/common';
 import { InsightCard } from '../../components/history/InsightCard';
 import { RangeStatsSheet, UsageSheet } from '../../components/history/StatsSheets';
 import { TrendCard } from '../../components/history/TrendCard';
@@ -67,18 +67,27 @@ export const HistoryOverview = memo(function HistoryOverview({ tests, treatments
         onChangeDayCount={setDayCount}
       />
       <MetricTiles metrics={metrics} />
+      <Row gap="sm">
+        <Button
+          variant="pill"
+          icon="target"
+          title="All readings"
+          fill
+          onPress={() => setSheetName('ranges')}
+        />
+        <Button
+          variant="pill"
+          icon="chart-bar"
+          title="Chemical use"
+          fill
+          onPress={() => setSheetName('usage')}
+        />
+      </Row>
       <InsightCard
         ruleInsight={findInsight({ pool, tests, treatments, formatter, now })}
         aiInsight={aiInsight}
       />
-      <ListCard>
-        <ListRow
-          icon="chart-bar"
-          title="Chemical use by month"
-          onPress={() => setSheetName('usage')}
-        />
-        <ListRow icon="target" title="In range by reading" onPress={() => setSheetName('ranges')} />
-      </ListCard>
+
       {sheetName === 'usage' && (
         <UsageSheet
           treatments={treatments}

@@ -42,7 +42,7 @@ export function ChemicalFormScreen({ route }) {
 
   const deletion = chemical && {
     title: 'Delete chemical',
-    question: `Delete ${chemical.name}?`,
+    question: `Delete “${chemical.name}”?`,
     text: 'Doses you logged with it stay in your history.',
     onConfirm: () => dispatchAndClose(deleteChemical(chemical.id)),
   };

@@ -15,6 +15,7 @@ import { ROUTES } from '../../navigation/routes';
 import { selectInventoryItems } from '../../store/selectors/poolSelectors';
 import { selectPoolTreatments } from '../../store/selectors/recordSelectors';
 import { restockChemical } from '../../store/thunks/chemicalThunks';
+import { lowerFirstLetter } from '../../utils/text';
 
 const EMPTY_STATES = {
   all: {
@@ -90,7 +91,7 @@ export function InventoryScreen({ route }) {
       ))}
       {restockedChemical && (
         <QuantitySheet
-          title={`Restock ${restockedChemical.name}`}
+          title={`Restock ${lowerFirstLetter(restockedChemical.name)}`}
           label="Amount bought"
           hint={`You have ${formatter.formatQuantity(restockedChemical)} now.`}
           saveTitle="Add to stock"

@@ -53,7 +53,7 @@ export function PoolFormScreen({ navigation, route }) {
 
   const deletion = pool && {
     title: 'Delete pool',
-    question: `Delete ${pool.name}?`,
+    question: `Delete “${pool.name}”?`,
     text: 'Its tests, treatments, reminders and chemicals are deleted too. This cannot be undone.',
     onConfirm: handleDelete,
   };

@@ -92,6 +92,7 @@ export function PumpScreen() {
         />
       )}
       <MetricTiles metrics={listMetrics(pumpDay, formatter)} />
+      <SeasonCard pumpDay={pumpDay} onTypeHigh={() => setSheetName('typedHigh')} />
       <EnergyCard
         pumpDay={pumpDay}
         onEditEnergy={() => setSheetName('energy')}
@@ -130,7 +131,6 @@ export function PumpScreen() {
           onPress={() => setSheetName('override')}
         />
       </Row>
-      <SeasonCard pumpDay={pumpDay} onTypeHigh={() => setSheetName('typedHigh')} />
 
       {sheetName === 'override' && (
         <OverrideSheet

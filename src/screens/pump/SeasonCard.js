@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { Button, Card, Hint, Row } from '../../components/common';
+import { CardRow, IconButton } from '../../components/common';
 import { usePool } from '../../context/PoolContext';
 import { useServices } from '../../context/ServicesContext';
 import { describeSeasonSource } from '../../domain/pump/pumpText';
@@ -12,14 +12,15 @@ const SOURCE_ICONS = {
   typed: 'thermometer',
   calendar: 'calendar-month-outline',
 };
+const REFRESH_NOTES = { pending: 'Refreshing', failed: 'No new forecast' };
 
 export function SeasonCard({ pumpDay, onTypeHigh }) {
   const dispatch = useDispatch();
   const scope = usePool();
   const { weatherSource } = useServices();
   const [refreshStatus, setRefreshStatus] = useState('idle');
-  const isTyped = pumpDay.source === 'typed';
-  const canRefresh = Boolean(weatherSource) && scope.pool.lat !== undefined && !isTyped;
+  const canRefresh =
+    Boolean(weatherSource) && scope.pool.lat !== undefined && pumpDay.source !== 'typed';
 
   async function handleRefresh() {
     setRefreshStatus('pending');
@@ -28,28 +29,23 @@ export function SeasonCard({ pumpDay, onTypeHigh }) {
   }
 
   return (
-    <Card>
-      <Hint icon={SOURCE_ICONS[pumpDay.source]} text={describeSeasonSource(pumpDay, scope)} />
-      {refreshStatus === 'failed' && (
-        <Hint icon="cloud-off-outline" text="No new forecast right now." />
-      )}
-      <Row gap="sm" wrap>
-        <Button
-          variant="pill"
-          title={isTyped ? 'Change this week’s high' : 'Type this week’s high'}
-          onPress={onTypeHigh}
-        />
-        {canRefresh && (
-          <Button
-            variant="pill"
+    <CardRow
+      {...describeSeasonSource(pumpDay, scope)}
+      icon={SOURCE_ICONS[pumpDay.source]}
+      tone="primary"
+      highlight={canRefresh && REFRESH_NOTES[refreshStatus]}
+      control={
+        canRefresh && (
+          <IconButton
             icon="refresh"
-            title="Refresh"
+            color="primary"
             label="Refresh forecast"
-            isBusy={refreshStatus === 'pending'}
+            isDisabled={refreshStatus === 'pending'}
             onPress={handleRefresh}
           />
-        )}
-      </Row>
-    </Card>
+        )
+      }
+      onPress={onTypeHigh}
+    />
   );
 }

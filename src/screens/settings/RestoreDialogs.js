@@ -22,7 +22,7 @@ export function RestoreDialogs({ restore: { outcome, handleConfirm, handleDismis
   return (
     <AppDialog
       title="Restore this backup?"
-      text={isAppEmpty ? preview : `${preview}\n\nIt replaces everything in Dipwell on this phone.`}
+      text={isAppEmpty ? preview : `${preview} It replaces everything in Dipwell on this phone.`}
       confirmation={
         isAppEmpty
           ? { title: 'Restore', variant: 'primary', onPress: handleConfirm }

@@ -7,7 +7,7 @@ import { ClosedStepCard } from '../../components/plan/ClosedStepCard';
 import { OpenStepCard } from '../../components/plan/OpenStepCard';
 import { PlanSummaryCard } from '../../components/plan/PlanSummaryCard';
 import { WaterReportCard } from '../../components/plan/WaterReportCard';
-import { listOpenSteps } from '../../domain/plan/buildPlan';
+import { isPlanInconclusive, listOpenSteps } from '../../domain/plan/buildPlan';
 import { DOSE_GAP_MINUTES, isOpenDose } from '../../domain/plan/scheduleSteps';
 import { usePoolSelector } from '../../hooks/usePoolSelector';
 import { useStepActions } from '../../hooks/useStepActions';
@@ -20,7 +20,8 @@ const SAFETY_RULES = `Keep the pump on. Add one product at a time, at least ${DO
 export function RecommendationsScreen({ navigation, route }) {
   const plan = usePoolSelector(selectPlan);
   const verdict = usePoolSelector(selectSwimVerdict);
-  const { isCoolingDown, startCooldown } = useTapCooldown();
+  // "Mark as done" can appear where "Save test" was just tapped.
+  const { isCoolingDown, startCooldown } = useTapCooldown({ startsOnMount: true });
   // Until the owner taps a step, the first open one is expanded.
   const [expansion, setExpansion] = useState(null);
   const [sheet, setSheet] = useState(null);
@@ -55,7 +56,7 @@ export function RecommendationsScreen({ navigation, route }) {
       {plan.steps.some(isOpenDose) && <Hint icon="shield-check-outline" text={SAFETY_RULES} />}
       {!plan.isExpired && (
         <>
-          <RetestReminder plan={plan} onNewTest={handleNewTest} />
+          {!isPlanInconclusive(plan) && <RetestReminder plan={plan} onNewTest={handleNewTest} />}
           <WaterReportCard plan={plan} verdict={verdict} />
         </>
       )}

@@ -47,13 +47,13 @@ test('an override can be reset', async () => {
 
 test('a typed high of 68 °F is mild', async () => {
   await openPump();
-  await pressControls('Type this week’s high');
+  await pressControls(/Type this week’s high/);
 
   await fillFields({ 'Typical daily high': '68' });
   await pressControls('Save');
 
   expect(screen.getByLabelText('Season: Mild')).toBeOnTheScreen();
-  expect(screen.getByText(/high you typed, which counts until Jul 21/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Season from your high, Counts until Jul 21')).toBeOnTheScreen();
 });
 
 test('a pool with a location gets its forecast without being asked', async () => {

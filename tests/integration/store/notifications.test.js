@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createPool, createTask, getTimestamp, POOL_ID } from '../../../dev/scenarios/factories';
 import { poolDeleted } from '../../../src/store/actions';

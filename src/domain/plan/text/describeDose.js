@@ -151,7 +151,7 @@ export function listDoseCautions(step, context) {
       'Optional: a vinyl liner does not need calcium, though a heater may.',
     action === 'raise_salt' &&
       isStripTest &&
-      `Salt strips are rough. Add half first (${formatter.formatDose({ amount: step.amount / 2, unit: step.unit })}), then check the reading on your generator.`,
+      `Salt strips are rough. Add half first (${formatter.formatDose({ amount: step.amount / 2, unit: step.unit })}), log it with “Change amount”, then check the reading on your generator.`,
     step.avoidedKinds.includes(step.chemicalKind) && describeAvoidedKind(step.chemicalKind),
     describeAssumptions(step, context),
     describeEarlyRetest(step, context),

@@ -24,7 +24,7 @@ test.each([
   [21.6, 'fl oz', 'about 2¾ cups'],
   [8, 'fl oz', 'about 1 cup'],
   [1.3, 'fl oz', 'about 2½ tbsp'],
-  [1.5, 'gal', 'about 24 cups'],
+  [1.5, 'gal', null],
   [5, 'oz', null],
 ])('%d %s in kitchen measures is %s', (quantity, unit, expectedText) => {
   expect(formatKitchenMeasure({ quantity, unit })).toBe(expectedText);
