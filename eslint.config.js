@@ -50,7 +50,7 @@ const SIGN_DISPLAY_RESTRICTION = {
 const PURITY_MESSAGE = 'Domain functions are pure: pass the value as a parameter.';
 
 module.exports = defineConfig([
-  { ignores: ['build/', '**/.expo/'] },
+  { ignores: ['**/build/', '**/.expo/'] },
   expoConfig,
   {
     rules: {

@@ -3,5 +3,5 @@ module.exports = {
   slug: 'dipwell-dev',
   platforms: ['web'],
   userInterfaceStyle: 'automatic',
-  web: { output: 'single', favicon: '../assets/splash-icon.png' },
+  web: { output: 'single', favicon: require.resolve('../assets/splash-icon.png') },
 };

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,7 +10,7 @@ import { listHalfwayValues } from '../../domain/chemistry/swatches';
 import { AppText, Badge, Button, Card, Row, StatusBadge } from '../common';
 import { FieldError } from '../forms';
 
-export function PadCard({ param, value, status }) {
+export const PadCard = memo(function PadCard({ param, value, status }) {
   const { formatter } = usePool();
   const { field } = useController({ name: param });
   const [hasSkipped, setHasSkipped] = useState(false);
@@ -69,7 +69,7 @@ export function PadCard({ param, value, status }) {
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { paddingHorizontal: spacing.sm },
