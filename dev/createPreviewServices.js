@@ -16,8 +16,12 @@ function readBrowserRegion() {
 
 /** Without a scenario the app starts empty, on the real clock, and stores in the browser. */
 export async function createPreviewServices(scenarioName) {
-  const services = scenarioName
-    ? await createScenarioServices(scenarioName)
-    : createFakeServices({ storage: AsyncStorage, clock, createId, region: readBrowserRegion() });
-  return { ...services, files: browserFiles };
+  if (scenarioName) return createScenarioServices(scenarioName, browserFiles);
+  return createFakeServices({
+    storage: AsyncStorage,
+    clock,
+    createId,
+    files: browserFiles,
+    region: readBrowserRegion(),
+  });
 }

@@ -28,6 +28,7 @@ module.exports = [
     ['Average depth', '4'],
   ],
   ['pool-location-denied', 'denied', SWITCHER, 'Edit pool', 'Use my location'],
+  ['pool-location-loading', 'slow', SWITCHER, 'Edit pool', 'Use my location'],
   ['pool-delete', 'long-names', SWITCHER, 'Edit pool', 'Delete pool'],
   ['pool-ranges', 'salt-metric', 'Settings', /^Target ranges/],
 
@@ -88,6 +89,7 @@ module.exports = [
   ['pump', 'season', PUMP],
   ['pump-calendar', 'new-pool', PUMP],
   ['pump-smart', 'salt-metric', PUMP],
+  ['pump-loading', 'slow', PUMP, 'Refresh forecast'],
   ['pump-offline', 'offline', PUMP, 'Refresh forecast'],
   [
     'pump-override',
@@ -120,6 +122,7 @@ module.exports = [
   ['settings', 'denied', 'Settings'],
   ['settings-no-ai', 'new-pool', 'Settings'],
   ['settings-report', 'long-names', 'Settings', /^Printable report/],
+  ['settings-report-loading', 'slow', 'Settings', /^Printable report/, 'Create PDF'],
   ['settings-restore', 'season', 'Settings', { press: RESTORE, upload: BACKUP_PATH }],
   ['settings-restore-error', 'season', 'Settings', { press: RESTORE, upload: __filename }],
 ];

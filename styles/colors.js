@@ -5,7 +5,6 @@ const constantColors = {
   onAction: '#FFFFFF',
   actionIcon: '#0A62A8',
   wave: 'rgba(255, 255, 255, 0.07)',
-  backdrop: 'rgba(6, 22, 29, 0.55)',
 };
 
 export const lightColors = {
@@ -13,6 +12,7 @@ export const lightColors = {
   shellGradient: ['#CDEFF6', '#F7FBFC'],
   neutralGradient: ['#F3F5F6', '#F3F5F6'],
   background: '#F7FBFC',
+  backdrop: 'rgba(6, 22, 29, 0.55)',
   card: '#FFFFFF',
   border: '#DDE8EC',
   inputBorder: '#B5C8CF',
@@ -39,6 +39,7 @@ export const darkColors = {
   shellGradient: ['#0B3543', '#0B171D'],
   neutralGradient: ['#101619', '#101619'],
   background: '#0B171D',
+  backdrop: 'rgba(0, 0, 0, 0.72)',
   card: '#16262E',
   border: '#273B45',
   inputBorder: '#456070',

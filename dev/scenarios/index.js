@@ -104,6 +104,12 @@ function denyPermissions({ notifier, location, appLifecycle }) {
   };
 }
 
+function suspendResponses({ location, files, weatherSource }) {
+  location.readPosition = () => new Promise(() => {});
+  files.sharePdf = () => new Promise(() => {});
+  weatherSource.behavior = 'hang';
+}
+
 /** `getData` seeds the storage, `services` replaces stand-ins, and `configure` adjusts them. */
 const SCENARIOS = {
   empty: {},
@@ -124,6 +130,7 @@ const SCENARIOS = {
   'daily-tests': { getData: () => generateLog({ dayCount: 3650, testsPerWeek: 7 }) },
   winter: { getData: () => createSeason({ pool: { pause: { reason: 'winter' } } }) },
   denied: { getData: createSeason, configure: denyPermissions },
+  slow: { getData: createSeason, configure: suspendResponses },
   offline: {
     getData: createSeason,
     configure: ({ weatherSource }) => Object.assign(weatherSource, { behavior: 'fail' }),
@@ -151,14 +158,14 @@ export function seedStorage(storage, data) {
 }
 
 /** A scenario lives in memory on a fixed clock, and leaves the browser's stored data alone. */
-export async function createScenarioServices(scenarioName) {
+export async function createScenarioServices(scenarioName, files) {
   const scenario = SCENARIOS[scenarioName];
   if (!scenario) {
     throw new Error(
       `Unknown scenarioName=${scenarioName}; expected one of ${Object.keys(SCENARIOS).join(', ')}`,
     );
   }
-  const services = createFakeServices(scenario.services);
+  const services = createFakeServices({ files, ...scenario.services });
   services.notifier.permission = 'granted';
   if (scenario.getData) await seedStorage(services.storage, scenario.getData());
   scenario.configure?.(services);

@@ -1,13 +1,15 @@
 import { runWithTimeout } from '../utils/runWithTimeout';
+import { truncateText } from '../utils/text';
 
 /**
  * @typedef {object} InsightSource
  * @property {(request: { ranges: object, last10: object[] }) => Promise<string>} summarize
- *   Resolves to text, which the app cuts to 600 characters. Rejects on any failure.
+ *   Resolves to text of at most 600 characters. Rejects on any failure.
  */
 
 const DEFAULT_TIMEOUT_MS = 25000;
 const MAX_TOKEN_COUNT = 400;
+const MAX_TEXT_LENGTH = 600;
 const SYSTEM_PROMPT = [
   'You help a homeowner understand their pool water.',
   'The JSON holds target ranges and up to ten tests, oldest first.',
@@ -45,7 +47,7 @@ export function createInsightSource({ baseUrl, model, timeoutMs = DEFAULT_TIMEOU
     const completion = await response.json();
     const text = removeReasoning(completion.choices?.[0]?.message?.content ?? '');
     if (text === '') throw new Error('Chat completion has no text in choices[0].message.content');
-    return text;
+    return truncateText(text, MAX_TEXT_LENGTH);
   }
 
   return {

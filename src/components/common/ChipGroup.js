@@ -21,7 +21,11 @@ export function ChipGroup({ label, options, value, onChange, isScrollable }) {
             label={optionLabel}
             isChecked={isChecked}
             onPress={() => onChange(optionValue)}
-            style={[styles.chip, { backgroundColor: isChecked ? colors.primary : uncheckedColor }]}
+            style={[
+              styles.chip,
+              !isScrollable && styles.wrappedChip,
+              { backgroundColor: isChecked ? colors.primary : uncheckedColor },
+            ]}
           >
             <AppText variant="label" color={isChecked ? 'card' : 'secondary'} align="center">
               {optionLabel}
@@ -52,6 +56,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
   },
+  wrappedChip: { flexGrow: 1, flexShrink: 1, minWidth: '28%', paddingHorizontal: spacing.md },
   scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
   scrollContent: { paddingHorizontal: spacing.lg },
 });

@@ -4,6 +4,7 @@ import { StockNotice } from './StockNotice';
 import { spacing } from '../../../styles';
 import { usePool } from '../../context/PoolContext';
 import { formatProductLabel } from '../../domain/chemistry/products';
+import { DOSE_GAP_MINUTES } from '../../domain/plan/scheduleSteps';
 import {
   describeCap,
   describePrerequisite,
@@ -26,6 +27,7 @@ export function DoseDetails({ step, plan, actions }) {
   const capText = describeCap(step, formatter);
   const sideEffects = describeSideEffects(step, formatter);
   const timing = describeTiming(step, formatter);
+  const hasNextDose = plan.steps.some(({ previousDose }) => previousDose === step);
   const isBlocked = step.prerequisite !== undefined;
 
   return (
@@ -54,6 +56,12 @@ export function DoseDetails({ step, plan, actions }) {
       </AppText>
       <Stack gap="sm">
         {capText && <Hint icon="circle-half-full" text={capText} />}
+        {hasNextDose && (
+          <Hint
+            icon="timer-outline"
+            text={`Wait ${DOSE_GAP_MINUTES} min before the next product`}
+          />
+        )}
         <Hint icon="swim" text={describeWaits(step)} />
         {sideEffects && <Hint icon="swap-vertical" text={sideEffects} />}
         <StockNotice

@@ -29,7 +29,7 @@ export const PadCard = memo(function PadCard({ param, value, status }) {
 
   return (
     <Card padding="sm" gap="none">
-      <Row gap="sm" style={[styles.line, !isSkipped && styles.header]}>
+      <Row gap="xs" style={[styles.line, !isSkipped && styles.header]}>
         <AppText role="heading" variant="strong" color={isSkipped ? 'secondary' : 'text'} fill>
           {label}
         </AppText>
@@ -45,7 +45,12 @@ export const PadCard = memo(function PadCard({ param, value, status }) {
       {!isSkipped && <SwatchScale param={param} value={value} onSelect={handleSelect} />}
       {value !== undefined && (
         <Row gap="xs" style={[styles.line, styles.halfwayLine]}>
-          <AppText variant="detail" color="secondary" fill>
+          <AppText
+            variant={halfwayValues.length > 0 ? 'caption' : 'label'}
+            color="secondary"
+            fill
+            isCompact
+          >
             {halfwayValues.length > 0
               ? 'Between two colors?'
               : `Recorded as ${formatReading(param, value, formatter)}`}

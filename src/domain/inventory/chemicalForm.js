@@ -1,16 +1,12 @@
+import { formatQuantityInput, getQuantityMeasure } from './quantityForm';
 import { getFieldSchemas } from '../../schemas';
 import { findById, mapKeysToObject } from '../../utils/collections';
 import { getProductType, PRODUCT_TYPES } from '../chemistry/productTypes';
 import { createFormReader } from '../forms/createFormReader';
 import { createMeasure } from '../units/measures';
-import { convertQuantity, getBaseUnit, listUnits } from '../units/quantities';
+import { getBaseUnit, listUnits } from '../units/quantities';
 
 const CHEMICAL_FIELDS = getFieldSchemas('chemicals');
-const QUANTITY_DECIMAL_COUNT = 4;
-
-function getQuantityMeasure(unit) {
-  return createMeasure({ symbol: unit, decimalCount: QUANTITY_DECIMAL_COUNT });
-}
 
 function getTypeDefaults(type, formatter) {
   return {
@@ -23,7 +19,7 @@ function getTypeDefaults(type, formatter) {
 
 function formatAmounts(chemical, unit, formatter) {
   const formatAmount = (amount) =>
-    formatter.formatInput(convertQuantity(amount, chemical.unit, unit), getQuantityMeasure(unit));
+    formatQuantityInput({ quantity: amount, unit: chemical.unit }, unit, formatter);
   return {
     unit,
     quantity: formatAmount(chemical.quantity),
@@ -98,15 +94,4 @@ export function parseChemicalValues(values, { chemical, formatter }) {
       }) ?? 0,
   };
   return { result, errors: reader.errors };
-}
-
-export function readPositiveQuantity(reader, unit) {
-  const schema = { ...CHEMICAL_FIELDS.quantity, exclusiveMinimum: 0 };
-  return reader.readNumber('quantity', schema, { measure: getQuantityMeasure(unit) });
-}
-
-export function parseQuantityValues(values, formatter) {
-  const reader = createFormReader(values, formatter);
-  const { unit } = values;
-  return { result: { quantity: readPositiveQuantity(reader, unit), unit }, errors: reader.errors };
 }

@@ -108,5 +108,5 @@ export function getSwimVerdict({ plan, tests, treatments, now }) {
   ].filter(Boolean);
   const hold = findings.find(({ level }) => level === 'hold');
   if (hold) return { ...hold, needsRetest: findings.some(({ level }) => level === 'test') };
-  return findings[0] ?? { level: 'ok', reason: 'Going by pH and chlorine' };
+  return findings[0] ?? { level: 'ok', reason: 'By pH and chlorine' };
 }

@@ -28,20 +28,26 @@ export function scheduleSteps(steps, treatments, now) {
   const todayKey = toDateKey(now);
   const dosesToday = doses.filter(({ at }) => toDateKey(at) === todayKey);
 
-  return steps.map((step, index) => {
-    if (!isOpenDose(step)) return step;
-    const earlierDoses = steps.slice(0, index).filter(isOpenDose);
+  function scheduleStep(step, earlierSteps) {
+    const earlierDoses = earlierSteps.filter(
+      (earlier) => isOpenDose(earlier) && !earlier.isForTomorrow,
+    );
     const conflictingKinds = SAME_DAY_CONFLICTS[step.chemicalKind] ?? [];
     return {
       ...step,
-      prerequisite: earlierDoses.find(
-        ({ chemicalKind }) => affectsPh(chemicalKind) && affectsPh(step.chemicalKind),
-      ),
+      prerequisite: earlierSteps
+        .filter(isOpenDose)
+        .find(({ chemicalKind }) => affectsPh(chemicalKind) && affectsPh(step.chemicalKind)),
       previousDose: earlierDoses[earlierDoses.length - 1],
       notBefore,
       isForTomorrow: [...earlierDoses, ...dosesToday].some(({ chemicalKind }) =>
         conflictingKinds.includes(chemicalKind),
       ),
     };
-  });
+  }
+
+  return steps.reduce(
+    (scheduled, step) => [...scheduled, isOpenDose(step) ? scheduleStep(step, scheduled) : step],
+    [],
+  );
 }

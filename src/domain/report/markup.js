@@ -1,5 +1,7 @@
 import escapeHtml from 'escape-html';
 
+const MAX_UNBROKEN_ROW_COUNT = 10;
+
 class Markup {
   constructor(source) {
     this.source = source;
@@ -23,7 +25,7 @@ export function renderTable({ title, columns, rows, emptyText }) {
   if (rows.length === 0)
     return markup`<div class="block"><h3>${title}</h3><p class="muted">${emptyText}</p></div>`;
   const renderRow = (cells) => markup`<tr>${cells.map((cell) => markup`<td>${cell}</td>`)}</tr>`;
-  return markup`<table>
+  return markup`<table class="${rows.length <= MAX_UNBROKEN_ROW_COUNT ? 'block' : ''}">
     <thead>
       <tr><th class="title" colspan="${columns.length}"><h3>${title}</h3></th></tr>
       <tr>${columns.map((column) => markup`<th>${column}</th>`)}</tr>

@@ -1,5 +1,5 @@
 import { calculateNextDueAt } from './calculateNextDueAt';
-import { getDueAt, isDueByToday } from './taskState';
+import { getDueAt } from './taskState';
 import {
   MS_PER_HOUR,
   shiftDateKey,
@@ -68,33 +68,4 @@ export function realignToTimeZone(tasks) {
     const { nextDueAt } = setDueDate(task, task.nextDueDate);
     return nextDueAt === task.nextDueAt ? [] : [{ ...task, nextDueAt }];
   });
-}
-
-/** Marks tasks done, except those that a backdated `doneAt` would move backwards. */
-function advanceTasks(tasks, doneAt) {
-  return tasks.flatMap((task) => {
-    const doneTask = markTaskDone(task, doneAt);
-    const isLatestCompletion = !task.lastDoneAt || doneAt >= task.lastDoneAt;
-    return isLatestCompletion && doneTask.nextDueAt > task.nextDueAt ? [doneTask] : [];
-  });
-}
-
-function isSameWork(task, treatment) {
-  if (task.kind !== treatment.kind) return false;
-  if (task.kind !== 'other') return true;
-  return task.title !== undefined && task.title.toLowerCase() === treatment.title?.toLowerCase();
-}
-
-export function completeTasksByTreatment({ tasks, pool, treatment, now }) {
-  const matchingTasks = tasks.filter(
-    (task) => isSameWork(task, treatment) && isDueByToday(task, pool, now),
-  );
-  return advanceTasks(matchingTasks, treatment.at);
-}
-
-export function completeTasksByTest(tasks, test) {
-  return advanceTasks(
-    tasks.filter(({ kind, enabled }) => kind === 'test' && enabled),
-    test.takenAt,
-  );
 }

@@ -4,7 +4,7 @@ import { findById } from '../../utils/collections';
 import { isEquivalentProduct, listProducts } from '../chemistry/products';
 import { PRODUCT_TYPES } from '../chemistry/productTypes';
 import { createFormReader } from '../forms/createFormReader';
-import { readPositiveQuantity } from '../inventory/chemicalForm';
+import { readPositiveQuantity } from '../inventory/quantityForm';
 import { getBaseUnit } from '../units/quantities';
 
 const TREATMENT_FIELDS = getFieldSchemas('treatments');

@@ -22,7 +22,7 @@ export function RecommendationsScreen({ navigation, route }) {
   const verdict = usePoolSelector(selectSwimVerdict);
   // "Mark as done" can appear where "Save test" was just tapped.
   const { isCoolingDown, startCooldown } = useTapCooldown({ startsOnMount: true });
-  // Until the owner taps a step, the first open one is expanded.
+  // Until the owner taps a step, the next one for today is expanded.
   const [expansion, setExpansion] = useState(null);
   const [sheet, setSheet] = useState(null);
   const stepActions = useStepActions(() => {
@@ -31,7 +31,8 @@ export function RecommendationsScreen({ navigation, route }) {
   });
 
   const actions = { ...stepActions, openSheet: (name, { slot }) => setSheet({ name, slot }) };
-  const expandedSlot = (expansion ?? listOpenSteps(plan)[0])?.slot;
+  const nextStep = listOpenSteps(plan).find(({ isForTomorrow }) => !isForTomorrow);
+  const expandedSlot = (expansion ?? nextStep)?.slot;
   const sheetStep = plan.steps.find((step) => step.slot === sheet?.slot && isOpenDose(step));
   const handleNewTest = () => navigation.replace(ROUTES.test, route.params);
 

@@ -1,13 +1,11 @@
 import { commitRecord } from './commitChanges';
-import { getFieldSchemas } from '../../schemas';
+import { filterAiText } from '../../domain/insights/filterAiText';
 import { runWithTimeout } from '../../utils/runWithTimeout';
-import { truncateText } from '../../utils/text';
 import { selectAiInsight, selectInsightRequest } from '../selectors/poolSelectors';
 import { selectLastPoolRecord } from '../selectors/recordSelectors';
 import { sessionUpdated } from '../slices/sessionSlice';
 
 const INSIGHT_TIMEOUT_MS = 30000;
-const MAX_TEXT_LENGTH = getFieldSchemas('insights').text.maxLength;
 
 /** Asks once per set of readings. A failure is silent, and the rule-based insight stays. */
 export function refreshAiInsight(poolId) {
@@ -19,7 +17,7 @@ export function refreshAiInsight(poolId) {
 
     dispatch(sessionUpdated({ pendingInsightKey: requestKey }));
     const text = await runWithTimeout(() => insightSource.summarize(request), INSIGHT_TIMEOUT_MS)
-      .then((summary) => truncateText(summary.trim(), MAX_TEXT_LENGTH))
+      .then(filterAiText)
       .catch(() => '');
     dispatch(sessionUpdated({ pendingInsightKey: null }));
 

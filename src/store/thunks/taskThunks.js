@@ -2,6 +2,7 @@ import { commitChanges, commitRecord } from './commitChanges';
 import { requestNotificationPermission } from './notificationThunks';
 import { updatePool } from './poolThunks';
 import { buildStarterRoutine } from '../../domain/tasks/buildStarterRoutine';
+import { recordTaskDates } from '../../domain/tasks/taskCompletion';
 import { getDueAt } from '../../domain/tasks/taskState';
 import {
   markTaskDone,
@@ -65,7 +66,12 @@ export function completeTask(taskId) {
       kind: task.kind,
       title: task.title,
     };
-    dispatch(commitChanges({ added: { treatments: [treatment] }, updated: { tasks: [doneTask] } }));
+    dispatch(
+      commitChanges({
+        added: { treatments: [recordTaskDates(treatment, [task])] },
+        updated: { tasks: [doneTask] },
+      }),
+    );
     return { previousTask: task, treatment };
   };
 }

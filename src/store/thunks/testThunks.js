@@ -1,6 +1,6 @@
 import { commitChanges } from './commitChanges';
 import { reconcileRecommendations } from '../../domain/plan/recommendationRecords';
-import { completeTasksByTest } from '../../domain/tasks/taskTransitions';
+import { completeTasksByTest } from '../../domain/tasks/taskCompletion';
 import { selectPlanInputs } from '../selectors/poolSelectors';
 import { selectPoolTasks, selectRecord } from '../selectors/recordSelectors';
 

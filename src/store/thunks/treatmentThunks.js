@@ -1,7 +1,12 @@
 import { commitChanges } from './commitChanges';
 import { getTreatedParam } from '../../domain/chemistry/productTypes';
 import { reconcileStock } from '../../domain/inventory/stock';
-import { completeTasksByTreatment } from '../../domain/tasks/taskTransitions';
+import {
+  completeTasksByTreatment,
+  recordTaskDates,
+  restoreTaskDates,
+} from '../../domain/tasks/taskCompletion';
+import { findById } from '../../utils/collections';
 import { selectPool, selectPoolTasks, selectRecord } from '../selectors/recordSelectors';
 
 /**
@@ -15,15 +20,24 @@ export function addTreatment(poolId, fields, planChanges = {}) {
       chemicals: state.chemicals,
       next: { id: createId(), poolId, ...fields },
     });
+    const tasks = selectPoolTasks(state, poolId);
     const completedTasks = completeTasksByTreatment({
-      tasks: selectPoolTasks(state, poolId),
+      tasks,
       pool: selectPool(state, poolId),
       treatment,
       now: clock.getNow(),
     });
     dispatch(
       commitChanges({
-        added: { ...planChanges.added, treatments: [treatment] },
+        added: {
+          ...planChanges.added,
+          treatments: [
+            recordTaskDates(
+              treatment,
+              tasks.filter(({ id }) => findById(completedTasks, id)),
+            ),
+          ],
+        },
         updated: { ...planChanges.updated, chemicals: changedChemicals, tasks: completedTasks },
       }),
     );
@@ -59,7 +73,7 @@ export function updateTreatment(treatmentId, fields) {
   };
 }
 
-/** Returns to stock what was deducted, and reopens the plan step that the treatment completed. */
+/** Returns to stock what was deducted, and reopens the plan step and tasks that it completed. */
 export function deleteTreatment(treatmentId) {
   return (dispatch, getState) => {
     const state = getState();
@@ -72,6 +86,7 @@ export function deleteTreatment(treatmentId) {
         updated: {
           chemicals: changedChemicals,
           recommendations: listReopenedRecommendations(state, previous),
+          tasks: restoreTaskDates(previous, state.tasks),
         },
         removed: { treatments: [previous] },
       }),

@@ -137,6 +137,18 @@ describe('AI insights', () => {
     expect(screen.getByText(insightSource.text)).toBeOnTheScreen();
   });
 
+  test.each(['Add 2 gallons of acid.', 'Pour in 500mL.', 'Half a cup will do.', 'Use 12 fl. oz.'])(
+    'the text %j is dropped, because it names an amount',
+    async (text) => {
+      const { insightSource } = await renderApp(AI_ENABLED);
+      insightSource.text = text;
+
+      await pressControls('History');
+
+      expect(screen.queryByText('AI insight')).toBeNull();
+    },
+  );
+
   test('long text is cut to 600 characters', async () => {
     const { insightSource, readData } = await renderApp(AI_ENABLED);
     insightSource.text = 'x'.repeat(900);

@@ -30,7 +30,7 @@ test.each(['0', '101'])('a strength of %s is blocked', async (strength) => {
   await fillFields({ Strength: strength, 'In stock': '1' });
   await pressControls('Save chemical');
 
-  expect(screen.getByText(/Enter a value above 0, up to 100/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Enter a value above 0, up to 100/)).toBeOnTheScreen();
 });
 
 test('changing the unit keeps the stock the same', async () => {

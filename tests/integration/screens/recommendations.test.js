@@ -116,6 +116,14 @@ test('the amount really poured is logged', async () => {
   ]);
 });
 
+test('the suggested amount is converted when only its unit is changed', async () => {
+  await openPlan(LOW_CHLORINE);
+
+  await pressControls('Change amount', 'gal');
+
+  expect(screen.getByLabelText('Amount added')).toHaveDisplayValue('0.2');
+});
+
 test('a product added from the plan sets the amount by its strength', async () => {
   await openPlan(LOW_CHLORINE);
   await pressControls('Add Liquid chlorine to inventory');

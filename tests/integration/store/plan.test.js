@@ -4,6 +4,7 @@ import {
   BALANCED_READINGS,
   createChemical,
   createPool,
+  createTask,
   getTimestamp,
   NOW,
   POOL_ID,
@@ -109,6 +110,20 @@ test('deleting a test does not reopen an older step that was poured since', asyn
   await dispatch(deleteTest(newerTest.id));
 
   expect(summarizeOpenSteps()).toEqual([]);
+});
+
+test('undoing a shock makes the shock reminder that it completed due again', async () => {
+  const task = createTask({ kind: 'shock' });
+  const { dispatch, getState } = await createStoreWithTest({ fc: 1, tc: 2 }, { tasks: [task] });
+  await dispatch(completeDoseStep(CHLORINE_STEP));
+  const completedDueAt = getState().tasks[0].nextDueAt;
+
+  await dispatch(reopenStep(CHLORINE_STEP));
+
+  expect([completedDueAt, getState().tasks[0].nextDueAt]).toEqual([
+    getTimestamp(7, '09:00'),
+    task.nextDueAt,
+  ]);
 });
 
 test('any sequence of plan operations leaves data that a restore accepts', async () => {

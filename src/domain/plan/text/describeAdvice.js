@@ -10,7 +10,7 @@ function describeHold(step, { plan, formatter }) {
           }
         : {
             summary: 'Retest to get an amount',
-            text: 'Alkalinity reads too low for this much stabilizer, so pH cannot be predicted. Retest pH, alkalinity and stabilizer together, with a drop test if you can.',
+            text: 'From the alkalinity and stabilizer on record, the effect on pH cannot be predicted. Retest pH, alkalinity and stabilizer together, with a drop test if you can.',
           };
     case 'covered_by_baking_soda':
       return {

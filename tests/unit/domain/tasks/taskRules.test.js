@@ -7,12 +7,9 @@ import {
 } from '../../../../dev/scenarios/factories';
 import { buildStarterRoutine } from '../../../../src/domain/tasks/buildStarterRoutine';
 import { calculateNextDueAt } from '../../../../src/domain/tasks/calculateNextDueAt';
+import { completeTasksByTreatment } from '../../../../src/domain/tasks/taskCompletion';
 import { getTaskState } from '../../../../src/domain/tasks/taskState';
-import {
-  completeTasksByTreatment,
-  skipOccurrence,
-  snoozeOccurrence,
-} from '../../../../src/domain/tasks/taskTransitions';
+import { skipOccurrence, snoozeOccurrence } from '../../../../src/domain/tasks/taskTransitions';
 
 const pool = createPool();
 
