@@ -9,6 +9,8 @@ const { PROJECT_DIRECTORY, runExpo } = require('./lib/expoCli');
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/bundles');
 const PLATFORMS = ['ios', 'android'];
 const MAX_BYTECODE_BYTES = 5.5e6;
+// The Hermes compiler has no binary for Linux on Arm.
+const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
 const DEVELOPMENT_SOURCE = /^\/?(dev|tests|benchmarks|scripts|node_modules\/react-native-web)\//;
 const EXPECTED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_COARSE_LOCATION',
@@ -35,7 +37,9 @@ function checkBundle(platform) {
     byteCount < MAX_BYTECODE_BYTES,
     `Bundle for platform=${platform} has byteCount=${byteCount}`,
   );
-  console.log(`${platform}: ${(byteCount / 1e6).toFixed(2)} MB of bytecode, no development code`);
+  console.log(
+    `${platform}: ${(byteCount / 1e6).toFixed(2)} MB of ${HAS_HERMES_COMPILER ? 'bytecode' : 'JavaScript'}, no development code`,
+  );
 }
 
 function checkNativeConfiguration() {
@@ -61,6 +65,7 @@ function checkNativeConfiguration() {
 runExpo([
   'export',
   ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
+  ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
   '--source-maps',
   '--output-dir',
   OUTPUT_DIRECTORY,

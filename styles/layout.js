@@ -5,7 +5,7 @@ export const spacing = {
   md: 12,
   lg: 16,
   xl: 20,
-  xxl: 24,
+
   section: 32,
   page: 48,
 };
@@ -34,4 +34,4 @@ export const shadows = {
 
 export const opacities = { pressed: 0.65, disabled: 0.45 };
 
-export const durationsMs = { fast: 120, standard: 220, slow: 320 };
+export const durationsMs = { standard: 220, slow: 320 };

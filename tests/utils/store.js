@@ -5,7 +5,7 @@ import { createData, POOL_ID } from '../../dev/scenarios/factories';
 import { createAppStore } from '../../src/store/createAppStore';
 import { createChunkedStorage } from '../../src/store/persistence/createChunkedStorage';
 
-export function flushPromises() {
+function flushPromises() {
   return jest.advanceTimersByTimeAsync(0);
 }
 

@@ -1,41 +1,37 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
-import { Row } from './Stack';
-import { Touchable } from './Touchable';
+import { RadioGroup } from './RadioGroup';
 import { radii, sizes, spacing } from '../../../styles';
 import { useTheme } from '../../context/ThemeContext';
 
-/** `options` maps each value to its label. Chips wrap in a card, or scroll across the screen. */
-export function ChipGroup({ label, options, value, onChange, isScrollable }) {
+/** Chips wrap inside a card, or with `isScrollable` scroll across the screen. */
+export function ChipGroup({ isScrollable, ...groupProps }) {
   const { colors } = useTheme();
   const uncheckedColor = isScrollable ? colors.card : colors.track;
-  const chips = (
-    <Row role="radiogroup" aria-label={label} gap="sm" wrap={!isScrollable}>
-      {Object.entries(options).map(([optionValue, optionLabel]) => {
-        const isChecked = optionValue === value;
-        return (
-          <Touchable
-            key={optionValue}
-            role="radio"
-            label={optionLabel}
-            isChecked={isChecked}
-            onPress={() => onChange(optionValue)}
-            style={[
-              styles.chip,
-              !isScrollable && styles.wrappedChip,
-              { backgroundColor: isChecked ? colors.primary : uncheckedColor },
-            ]}
-          >
-            <AppText variant="label" color={isChecked ? 'card' : 'secondary'} align="center">
-              {optionLabel}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </Row>
-  );
-  if (!isScrollable) return chips;
+  const paddingHorizontal = isScrollable ? spacing.lg : spacing.md;
+
+  function renderChip({ label, isChecked }) {
+    const backgroundColor = isChecked ? colors.primary : uncheckedColor;
+    return (
+      <View style={[styles.chip, { backgroundColor, paddingHorizontal }]}>
+        <AppText variant="label" color={isChecked ? 'card' : 'secondary'} align="center">
+          {label}
+        </AppText>
+      </View>
+    );
+  }
+
+  if (!isScrollable)
+    return (
+      <RadioGroup
+        gap="sm"
+        wrap
+        optionStyle={styles.wrappedOption}
+        renderOption={renderChip}
+        {...groupProps}
+      />
+    );
   return (
     <ScrollView
       horizontal
@@ -43,20 +39,14 @@ export function ChipGroup({ label, options, value, onChange, isScrollable }) {
       style={styles.scroller}
       contentContainerStyle={styles.scrollContent}
     >
-      {chips}
+      <RadioGroup gap="sm" renderOption={renderChip} {...groupProps} />
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  chip: {
-    justifyContent: 'center',
-    minHeight: sizes.touchTarget,
-    minWidth: sizes.control,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.pill,
-  },
-  wrappedChip: { flexGrow: 1, flexShrink: 1, minWidth: '28%', paddingHorizontal: spacing.md },
+  chip: { justifyContent: 'center', minHeight: sizes.touchTarget, borderRadius: radii.pill },
+  wrappedOption: { flexGrow: 1, flexShrink: 1, minWidth: '28%' },
   scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
   scrollContent: { paddingHorizontal: spacing.lg },
 });

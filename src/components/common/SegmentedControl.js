@@ -1,46 +1,36 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
-import { Row } from './Stack';
-import { Touchable } from './Touchable';
+import { RadioGroup } from './RadioGroup';
 import { radii, shadows, sizes, spacing } from '../../../styles';
 import { useTheme } from '../../context/ThemeContext';
 
-/** `options` maps each value to its label. */
-export function SegmentedControl({ label, options, value, onChange }) {
+// With more segments than this, equal widths would wrap the longer labels on a small phone.
+const MAX_EQUAL_SEGMENT_COUNT = 3;
+
+export function SegmentedControl(groupProps) {
   const { colors } = useTheme();
+  const hasEqualWidths = Object.keys(groupProps.options).length <= MAX_EQUAL_SEGMENT_COUNT;
+
+  function renderSegment({ label, isChecked }) {
+    return (
+      <>
+        {isChecked && <View style={[styles.thumb, { backgroundColor: colors.thumb }]} />}
+        <AppText variant="label" color={isChecked ? 'text' : 'secondary'} align="center" isCompact>
+          {label}
+        </AppText>
+      </>
+    );
+  }
+
   return (
-    <Row
-      role="radiogroup"
-      aria-label={label}
+    <RadioGroup
       gap="none"
-      align="stretch"
       style={[styles.track, { backgroundColor: colors.track }]}
-    >
-      {Object.entries(options).map(([optionValue, optionLabel], index, { length }) => {
-        const isChecked = optionValue === value;
-        return (
-          <Touchable
-            key={optionValue}
-            role="radio"
-            label={optionLabel}
-            isChecked={isChecked}
-            onPress={() => onChange(optionValue)}
-            style={[styles.segment, length < 4 && styles.equalWidth]}
-          >
-            {isChecked && <View style={[styles.thumb, { backgroundColor: colors.thumb }]} />}
-            <AppText
-              variant="label"
-              color={isChecked ? 'text' : 'secondary'}
-              align="center"
-              isCompact
-            >
-              {optionLabel}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </Row>
+      optionStyle={[styles.segment, hasEqualWidths && styles.equalWidth]}
+      renderOption={renderSegment}
+      {...groupProps}
+    />
   );
 }
 
@@ -51,6 +41,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
     padding: spacing.sm,
   },
   equalWidth: { flexBasis: 0 },

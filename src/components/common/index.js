@@ -14,6 +14,7 @@ export * from './ListRow';
 export * from './MetricTiles';
 export * from './Notice';
 export * from './ProgressBar';
+export * from './RadioGroup';
 export * from './Screen';
 export * from './ScreenHeader';
 export * from './SectionTitle';

@@ -6,7 +6,7 @@ import {
 } from '../units/quantities';
 
 /** 10,000 US gal. */
-export const REFERENCE_VOLUME_L = 37854;
+const REFERENCE_VOLUME_L = 37854;
 export const ACID_FLUID_OUNCES_PER_PPM = 2.56;
 export const SODA_ASH_PPM_PER_OUNCE = 0.7072;
 

@@ -2,7 +2,7 @@ import { listPoolParams, PARAMETERS } from './parameters';
 import { getRanges } from './ranges';
 import { roundTo } from '../../utils/numbers';
 
-export const MAX_COMBINED_CHLORINE_PPM = 0.5;
+const MAX_COMBINED_CHLORINE_PPM = 0.5;
 export const STATUS_LABELS = { low: 'Low', ok: 'In range', high: 'High' };
 
 /** Returns TC − FC, or null unless both were measured. Rounding makes 1.1 − 0.6 exactly 0.5. */
