@@ -5,7 +5,6 @@ export const spacing = {
   md: 12,
   lg: 16,
   xl: 20,
-
   section: 32,
   page: 48,
 };

@@ -73,6 +73,21 @@ test('a dose goes from strip to done to undo, and its stock comes back', async (
   await assertVisible('You have 2.5 gal');
 });
 
+test('on a small phone, opening a lower step brings its amount into view', async () => {
+  await openApp({ scenario: 'season', viewport: { width: 320, height: 568 } });
+
+  await pressControls(/^Hold off on swimming/, /^Step 2/);
+
+  const amount = await page.getByText('21.6 fl oz', { exact: true }).elementHandle();
+  const headerHeight = 60;
+  await assert.doesNotReject(
+    page.waitForFunction(
+      ([element, minTop]) => element.getBoundingClientRect().top > minTop,
+      [amount, headerHeight],
+    ),
+  );
+});
+
 test('dragging a task to the right completes it', async () => {
   await openApp({ scenario: 'season' });
   await pressControls('Tasks');

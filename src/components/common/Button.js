@@ -31,8 +31,8 @@ export function Button({
   return (
     <Touchable
       label={label}
-      aria-busy={isBusy}
-      isDisabled={isDisabled || isBusy}
+      isBusy={isBusy}
+      isDisabled={isDisabled}
       onPress={onPress}
       style={[
         styles.button,

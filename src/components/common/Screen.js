@@ -25,6 +25,7 @@ export function Screen({
   hasOwnList,
   isCentered,
   ignoresTouches,
+  scrollRef,
   children,
 }) {
   const { colors } = useTheme();
@@ -51,6 +52,7 @@ export function Screen({
           children
         ) : (
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.content,

@@ -10,6 +10,7 @@ export function Touchable({
   isChecked,
   isExpanded,
   isDisabled,
+  isBusy,
   onPress,
   style,
   ...pressableProps
@@ -27,7 +28,8 @@ export function Touchable({
       aria-label={label}
       aria-checked={isChecked}
       aria-expanded={isExpanded}
-      disabled={isDisabled}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
       onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
       {...pressableProps}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { RetestReminder } from './RetestReminder';
 import { StepSheet } from './StepSheet';
@@ -7,10 +8,11 @@ import { ClosedStepCard } from '../../components/plan/ClosedStepCard';
 import { OpenStepCard } from '../../components/plan/OpenStepCard';
 import { PlanSummaryCard } from '../../components/plan/PlanSummaryCard';
 import { WaterReportCard } from '../../components/plan/WaterReportCard';
-import { isPlanInconclusive, listOpenSteps } from '../../domain/plan/buildPlan';
+import { isPlanInconclusive } from '../../domain/plan/buildPlan';
 import { DOSE_GAP_MINUTES, isOpenDose } from '../../domain/plan/scheduleSteps';
 import { usePoolSelector } from '../../hooks/usePoolSelector';
 import { useStepActions } from '../../hooks/useStepActions';
+import { useStepExpansion } from '../../hooks/useStepExpansion';
 import { useTapCooldown } from '../../hooks/useTapCooldown';
 import { ROUTES } from '../../navigation/routes';
 import { selectPlan, selectSwimVerdict } from '../../store/selectors/poolSelectors';
@@ -22,34 +24,36 @@ export function RecommendationsScreen({ navigation, route }) {
   const verdict = usePoolSelector(selectSwimVerdict);
   // "Mark as done" can appear where "Save test" was just tapped.
   const { isCoolingDown, startCooldown } = useTapCooldown({ startsOnMount: true });
-  // Until the owner taps a step, the next one for today is expanded.
-  const [expansion, setExpansion] = useState(null);
+  const { scrollRef, expandedSlot, toggleStep, expandNextStep, revealStep } =
+    useStepExpansion(plan);
   const [sheet, setSheet] = useState(null);
   const stepActions = useStepActions(() => {
-    setExpansion(null);
+    expandNextStep();
     startCooldown();
   });
 
   const actions = { ...stepActions, openSheet: (name, { slot }) => setSheet({ name, slot }) };
-  const nextStep = listOpenSteps(plan).find(({ isForTomorrow }) => !isForTomorrow);
-  const expandedSlot = (expansion ?? nextStep)?.slot;
   const sheetStep = plan.steps.find((step) => step.slot === sheet?.slot && isOpenDose(step));
   const handleNewTest = () => navigation.replace(ROUTES.test, route.params);
 
   return (
-    <Screen title="Recommendations" ignoresTouches={isCoolingDown}>
+    <Screen title="Recommendations" scrollRef={scrollRef} ignoresTouches={isCoolingDown}>
       <PlanSummaryCard plan={plan} onNewTest={handleNewTest} />
       {plan.steps.map((step, index) =>
         step.state === 'open' ? (
-          <OpenStepCard
+          <View
             key={step.slot}
-            step={step}
-            number={index + 1}
-            plan={plan}
-            actions={actions}
-            isExpanded={step.slot === expandedSlot}
-            onToggle={() => setExpansion({ slot: step.slot === expandedSlot ? null : step.slot })}
-          />
+            onLayout={({ nativeEvent }) => revealStep(step, nativeEvent.layout)}
+          >
+            <OpenStepCard
+              step={step}
+              number={index + 1}
+              plan={plan}
+              actions={actions}
+              isExpanded={step.slot === expandedSlot}
+              onToggle={() => toggleStep(step)}
+            />
+          </View>
         ) : (
           <ClosedStepCard key={step.slot} step={step} actions={actions} />
         ),
