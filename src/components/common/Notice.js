@@ -15,7 +15,7 @@ const DEFAULT_ICONS = {
 };
 
 /** With `action`, a `{ title, onPress }`, the whole notice is that action's button. */
-export function Notice({ text, tone = 'low', icon = DEFAULT_ICONS[tone], action }) {
+export function Notice({ text, tone = 'low', icon = DEFAULT_ICONS[tone], action, isCompact }) {
   const { colors } = useTheme();
   const content = (
     <Row
@@ -27,7 +27,7 @@ export function Notice({ text, tone = 'low', icon = DEFAULT_ICONS[tone], action 
     >
       <Icon name={icon} color={tone} size={sizes.smallIcon} />
       <Stack fill gap="xs">
-        <AppText variant="label" color={tone}>
+        <AppText variant="label" color={tone} isCompact={isCompact}>
           {text}
         </AppText>
         {action && (

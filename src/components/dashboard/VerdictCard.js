@@ -25,7 +25,7 @@ export function VerdictCard({ verdict, plan, onPress }) {
             <AppText variant="detail" color="onAction">
               {overline}
             </AppText>
-            <AppText variant="title" color="onAction">
+            <AppText variant="title" color="onAction" isCompact>
               {title}
             </AppText>
             <AppText variant="detail" color="onAction">

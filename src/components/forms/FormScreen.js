@@ -33,7 +33,7 @@ export function FormScreen({ form, saveTitle, footerSummary, deletion, children,
 
   const footer = (
     <>
-      {hasErrors && <Notice tone="high" text={summarizeErrors(errors)} />}
+      {hasErrors && <Notice tone="high" isCompact text={summarizeErrors(errors)} />}
       <Row>
         {footerSummary}
         <Button title={saveTitle} fill onPress={form.submitForm} />

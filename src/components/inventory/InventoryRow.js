@@ -59,7 +59,7 @@ export function InventoryRow({ item, daysLeft, onEdit, onRestock }) {
               color={needsPurchase ? 'lowMark' : 'primary'}
             />
             <Row gap="sm">
-              <AppText variant="detail" color="secondary" fill>
+              <AppText variant="detail" color="secondary" fill isCompact>
                 {caption}
               </AppText>
               {isLow && <StatusBadge status="low" />}

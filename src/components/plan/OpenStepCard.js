@@ -51,7 +51,9 @@ export function OpenStepCard({ step, number, plan, isExpanded, actions, onToggle
             </AppText>
           </Circle>
           <Stack fill gap="none">
-            <AppText variant="strong">{title}</AppText>
+            <AppText variant="strong" isCompact>
+              {title}
+            </AppText>
             {!isExpanded && (
               <AppText variant="detail" color="secondary">
                 {summary}

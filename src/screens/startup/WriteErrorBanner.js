@@ -8,6 +8,7 @@ export function WriteErrorBanner() {
   return (
     <Notice
       tone="high"
+      isCompact
       text="Your latest changes are not saved yet. Keep Dipwell open, and free up some space on your phone."
       action={{ title: 'Try again', onPress: () => dispatch(retryWrite()) }}
     />

@@ -127,7 +127,7 @@ export function TestScreen({ navigation, route }) {
         <>
           <Row gap="sm">
             <Icon name="white-balance-sunny" color="low" />
-            <AppText variant="caption" color="secondary" fill>
+            <AppText variant="caption" color="secondary" fill isCompact>
               Colors are approximate: compare in daylight.
             </AppText>
             <DipTimer />
