@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import {
   BackHandler,
@@ -22,13 +23,17 @@ export function Sheet({ title, isList, footer, onClose, onBackdropPress = onClos
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
 
+  const isScreenFocused = useIsFocused();
+
   useEffect(() => {
+    // A notification can open another screen over an open sheet.
+    if (!isScreenFocused) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, [isScreenFocused, onClose]);
 
   return (
     <Portal>
